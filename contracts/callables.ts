@@ -46,7 +46,7 @@ import { deleteZoneSchema, saveZoneSchema } from './zones';
 
 export const FUNCTIONS_REGION = 'southamerica-east1';
 
-export const CALLABLE_SCHEMAS = {
+const schemas = {
   requestCode: requestCodeSchema,
   verifyCode: verifyCodeSchema,
   deleteAccount: z.object({}),
@@ -93,14 +93,21 @@ interface Results {
   sendSos: { status: SosAlertDocument['status'] };
 }
 
-export type CallableName = keyof typeof CALLABLE_SCHEMAS;
+export type CallableName = keyof typeof schemas;
+type ParsedInputs = {
+  [Name in CallableName]: z.output<(typeof schemas)[Name]>;
+};
+
 /** The payload that the client sends. */
 export type CallableInput<Name extends CallableName> = z.input<
-  (typeof CALLABLE_SCHEMAS)[Name]
+  (typeof schemas)[Name]
 >;
 /** The normalized payload that the handler receives. */
-export type ParsedInput<Name extends CallableName> = z.output<
-  (typeof CALLABLE_SCHEMAS)[Name]
->;
+export type ParsedInput<Name extends CallableName> = ParsedInputs[Name];
 export type CallableResult<Name extends CallableName> =
   Name extends keyof Results ? Results[Name] : void;
+
+export const CALLABLE_SCHEMAS: {
+  [Name in CallableName]: z.ZodType<ParsedInput<Name>>;
+} = schemas;
+export const CALLABLE_NAMES = z.object(schemas).keyof().options;

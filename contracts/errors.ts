@@ -1,6 +1,7 @@
 /** Maps each stable `details.reason` to the status code of its HttpsError. */
 export const ERROR_CODES = {
   invalid_input: 'invalid-argument',
+  payload_too_large: 'invalid-argument',
   unauthenticated: 'unauthenticated',
   account_not_found: 'permission-denied',
   not_found: 'not-found',

@@ -18,9 +18,16 @@ export const emailSchema = z
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
 
-/** Parses an ISO 8601 time with an offset, within the range that Firestore stores. */
-export const timeSchema = z.iso
-  .datetime({ offset: true })
+/** Parses an ISO 8601 time with an offset (`Z`, `-03:00` or `-0300`), within the range that Firestore stores. */
+export const timeSchema = z
+  .string()
+  .overwrite(text => text.trim().replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      error: 'expected an ISO 8601 time with an offset',
+    }),
+  )
   .transform(text => new Date(text))
   .pipe(z.date().min(new Date('0001-01-02')).max(new Date('9999-01-01')));
 

@@ -49,33 +49,27 @@ export interface MaintenanceItemDocument {
 type DueValues = Pick<MaintenanceItemDocument, 'dueDate' | 'dueKm'>;
 
 export interface MaintenanceStatus {
-  remainingDays: number | null;
-  remainingKm: number | null;
-  isDueByDate: boolean;
-  isDueByOdometer: boolean;
   isDue: boolean;
+  /** Negative when overdue. */
+  remaining: number;
+  unit: 'km' | 'days';
 }
 
-/** `today` is a calendar date, `yyyy-MM-dd`. Remaining values are negative when overdue. */
+/**
+ * Returns the status by the more urgent of the two due values; the date if they are level.
+ * `today` is a calendar date, `yyyy-MM-dd`.
+ */
 export function getMaintenanceStatus(
   { dueDate, dueKm }: DueValues,
   today: string,
   odometerKm: number,
 ): MaintenanceStatus {
-  const remainingDays =
+  const days =
     dueDate === null
-      ? null
+      ? Infinity
       : differenceInCalendarDays(parseISO(dueDate), parseISO(today));
-  const remainingKm = dueKm === null ? null : dueKm - odometerKm;
-  const isDueByDate =
-    remainingDays !== null && remainingDays <= MAINTENANCE_LEAD_DAYS;
-  const isDueByOdometer =
-    remainingKm !== null && remainingKm <= MAINTENANCE_LEAD_KM;
-  return {
-    remainingDays,
-    remainingKm,
-    isDueByDate,
-    isDueByOdometer,
-    isDue: isDueByDate || isDueByOdometer,
-  };
+  const km = dueKm === null ? Infinity : Math.ceil(dueKm - odometerKm);
+  return days / MAINTENANCE_LEAD_DAYS <= km / MAINTENANCE_LEAD_KM
+    ? { isDue: days <= MAINTENANCE_LEAD_DAYS, remaining: days, unit: 'days' }
+    : { isDue: km <= MAINTENANCE_LEAD_KM, remaining: km, unit: 'km' };
 }

@@ -1,0 +1,26 @@
+import type { TripDocument } from '../../../contracts/trips';
+import type { VehicleDocument } from '../../../contracts/vehicles';
+import { findZoneAt } from '../../../contracts/zones';
+import type { Trip } from './rules/trips';
+
+export function getTripId(trip: TripDocument): string {
+  return String(trip.startAt.getTime());
+}
+
+export function createTripDocument(
+  vehicleId: string,
+  vehicle: VehicleDocument,
+  trip: Trip,
+): TripDocument {
+  return {
+    vehicleId,
+    startAt: new Date(trip.start.ts),
+    endAt: new Date(trip.end.ts),
+    km: trip.km,
+    maxSpeedKmh: trip.maxSpeedKmh,
+    speedLimitKmh: vehicle.speedLimitOn ? vehicle.speedLimitKmh : null,
+    startZoneName: findZoneAt(vehicle.zones, trip.start)?.name ?? null,
+    endZoneName: findZoneAt(vehicle.zones, trip.end)?.name ?? null,
+    outline: [...trip.outline, { lat: trip.end.lat, lng: trip.end.lng }],
+  };
+}
