@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 /** Maps each stable `details.reason` to the status code of its HttpsError. */
 export const ERROR_CODES = {
   invalid_input: 'invalid-argument',
@@ -48,8 +50,11 @@ export const ERROR_CODES = {
 
 export type ErrorReason = keyof typeof ERROR_CODES;
 
-export interface ErrorDetails {
-  reason: ErrorReason;
-  remainingAttemptCount?: number;
-  retryAfterSeconds?: number;
-}
+export const errorDetailsSchema = z.object({
+  reason: z.custom<ErrorReason>(
+    value => typeof value === 'string' && value in ERROR_CODES,
+  ),
+  remainingAttemptCount: z.number().optional(),
+  retryAfterSeconds: z.number().optional(),
+});
+export type ErrorDetails = z.infer<typeof errorDetailsSchema>;

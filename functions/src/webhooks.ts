@@ -1,5 +1,5 @@
 import { HttpsError } from 'firebase-functions/https';
-import { z } from 'zod';
+import { errorDetailsSchema } from '../../contracts/errors';
 import { provisionAccount } from './accounts/provisionAccount';
 import { ingestPanelEvent } from './alarm/ingestPanelEvent';
 import type { Dependencies } from './dependencies';
@@ -29,8 +29,6 @@ interface WebhookResponse {
   status: number;
   body: object;
 }
-
-const errorDetailsSchema = z.object({ reason: z.string() });
 
 function createErrorResponse(
   status: number,

@@ -9,19 +9,25 @@ import {
 } from '../shared/rateLimits';
 import { renderCodeEmail } from './codeEmail';
 import { findOrCreateAccount } from './createAccount';
-import { consumeEmailCode, createEmailCode } from './emailCodes';
+import {
+  consumeEmailCode,
+  createEmailCode,
+  getEmailCodeReference,
+} from './emailCodes';
 
 export const requestCode: Handler<'requestCode', AnonymousCaller> = async (
   dependencies,
   { ipAddress },
   { email, language },
 ) => {
+  const hasUnusedCode = (await getEmailCodeReference(dependencies, email).get())
+    .exists;
   const resendLimit: RateLimit = {
     name: 'code per email in 30 s',
     subject: email,
     maxRequestCount: 1,
     windowMs: CODE_RESEND_INTERVAL_MS,
-    reason: 'code_recently_sent',
+    reason: hasUnusedCode ? 'code_recently_sent' : 'rate_limited',
   };
   await consumeRateLimits(dependencies, [
     resendLimit,
