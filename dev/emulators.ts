@@ -2,12 +2,7 @@ import { copyFile, writeFile } from 'node:fs/promises';
 import type { Writable } from 'node:stream';
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 import { bundleFunctions } from '../scripts/bundleFunctions';
-import {
-  HOST,
-  PORT_OFFSET,
-  PORTS,
-  PROJECT_ID,
-} from './settings';
+import { HOST, PORT_OFFSET, PORTS, PROJECT_ID } from './settings';
 
 const PROJECT_DIRECTORY = `build/emulators-${PORT_OFFSET}`;
 
@@ -38,7 +33,7 @@ const EMULATOR_CONFIG = {
   },
 };
 
-interface EmulatorOptions {
+export interface EmulatorOptions {
   entryPoint?: string;
   /** One worker for all functions needs far less memory, but runs one request at a time. */
   hasSingleWorker?: boolean;
@@ -68,14 +63,37 @@ export async function startEmulators({
     ? `--inspect-functions ${PORTS.inspector}`
     : '';
   const command = `firebase emulators:start --only auth,firestore,functions --project ${PROJECT_ID} --log-verbosity QUIET ${workerOption}`;
-  const { commands, result } = concurrently([{ name: 'emulators', command, cwd: PROJECT_DIRECTORY, env: CLI_ENVIRONMENT }, ...otherCommands], { outputStream });
+  const { commands, result } = concurrently(
+    [
+      {
+        name: 'emulators',
+        command,
+        cwd: PROJECT_DIRECTORY,
+        env: CLI_ENVIRONMENT,
+      },
+      ...otherCommands,
+    ],
+    { outputStream },
+  );
   const [emulatorProcess, ...otherProcesses] = commands;
-  emulatorProcess?.close.subscribe(() => otherProcesses.forEach(otherProcess => otherProcess.kill()));
-  const exited = Promise.allSettled([result]).then(() => buildContext.dispose());
+  emulatorProcess?.close.subscribe(() =>
+    otherProcesses.forEach(otherProcess => otherProcess.kill()),
+  );
+  const exited = Promise.allSettled([result]).then(() =>
+    buildContext.dispose(),
+  );
 
   await new Promise<void>((resolve, reject) => {
-    emulatorProcess?.stdout.subscribe(output => output.includes('All emulators ready') && resolve());
-    exited.then(() => reject(new Error(`"${command}" exited during startup; it needs the Firebase CLI, Java and free ports`)));
+    emulatorProcess?.stdout.subscribe(
+      output => output.includes('All emulators ready') && resolve(),
+    );
+    exited.then(() =>
+      reject(
+        new Error(
+          `"${command}" exited during startup; it needs the Firebase CLI, Java and free ports`,
+        ),
+      ),
+    );
   });
   return {
     exited,

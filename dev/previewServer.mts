@@ -1,10 +1,14 @@
 import path from 'node:path';
 import { build, createServer, preview, type InlineConfig } from 'vite';
+import { runCommand } from './runWithEmulators';
 import { HOST, PORT_OFFSET, PORTS } from './settings';
 
 // The `.web.js` files are the libraries' own.
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
-const rolldownOptions = { resolve: { extensions }, moduleTypes: { '.js': 'jsx' as const } };
+const rolldownOptions = {
+  resolve: { extensions },
+  moduleTypes: { '.js': 'jsx' as const },
+};
 const serverOptions = { host: HOST, port: PORTS.preview, strictPort: true };
 
 function createConfig(isDevelopment: boolean): InlineConfig {
@@ -13,10 +17,19 @@ function createConfig(isDevelopment: boolean): InlineConfig {
     root: path.resolve('dev/preview'),
     logLevel: 'warn',
     clearScreen: false,
-    define: { __DEV__: isDevelopment, global: 'globalThis', 'process.env.TERO_PORT_OFFSET': PORT_OFFSET },
+    define: {
+      __DEV__: isDevelopment,
+      global: 'globalThis',
+      'process.env.TERO_PORT_OFFSET': PORT_OFFSET,
+    },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
     optimizeDeps: { rolldownOptions },
-    build: { rolldownOptions, outDir: path.resolve(`build/preview-${PORT_OFFSET}`), emptyOutDir: true, chunkSizeWarningLimit: Infinity },
+    build: {
+      rolldownOptions,
+      outDir: path.resolve(`build/preview-${PORT_OFFSET}`),
+      emptyOutDir: true,
+      chunkSizeWarningLimit: Infinity,
+    },
     server: serverOptions,
     preview: serverOptions,
   };
@@ -27,8 +40,21 @@ export async function startLivePreview() {
   return (await createServer(createConfig(true))).listen();
 }
 
-/** Builds the browser preview once and serves it, which loads faster in tests. */
-export async function startBuiltPreview() {
+/** Builds the browser preview, which then loads faster, and runs Playwright against it. */
+export async function runPlaywright(
+  configDirectory: string,
+  options: string[],
+): Promise<void> {
   await build(createConfig(false));
-  return preview(createConfig(false));
+  const server = await preview(createConfig(false));
+  try {
+    await runCommand(
+      'playwright',
+      'test',
+      `--config=${configDirectory}`,
+      ...options,
+    );
+  } finally {
+    await server.close();
+  }
 }

@@ -68,13 +68,11 @@ export async function advanceDemoActivity(
     await database.shareSessions.doc(DEMO_SESSION_ID).get()
   ).data();
   if (position && session?.status === 'active') {
-    await database
-      .getLivePoint(DEMO_SESSION_ID)
-      .set({
-        lat: position.lat,
-        lng: position.lng,
-        accuracyM: 12,
-        ts: new Date(),
-      });
+    await database.getLivePoint(DEMO_SESSION_ID).set({
+      lat: position.lat,
+      lng: position.lng,
+      accuracyM: 12,
+      ts: new Date(),
+    });
   }
 }
