@@ -8,6 +8,8 @@ const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 const rolldownOptions = {
   resolve: { extensions },
   moduleTypes: { '.js': 'jsx' as const },
+  // "use client" has no meaning without server components.
+  checks: { moduleLevelDirective: false },
 };
 const serverOptions = { host: HOST, port: PORTS.preview, strictPort: true };
 

@@ -118,10 +118,16 @@ async function seedMainVehicle(
     speedLimitOn: true,
     speedLimitKmh: 80,
   });
-  for (const daysAgo of [6, 5, 3, 2, 1]) {
-    await seedCommute(dependencies, deviceId, DEMO_HOME, daysAgo * 24.2);
+  for (const daysAgo of [6, 5, 3, 2, 1, 0]) {
+    const returnSpeedKmh = daysAgo < 2 ? 95 + daysAgo : 62;
+    await seedCommute(
+      dependencies,
+      deviceId,
+      DEMO_HOME,
+      0.2 + daysAgo * 23.9,
+      returnSpeedKmh,
+    );
   }
-  await seedCommute(dependencies, deviceId, DEMO_HOME, 0.2, 95);
   return vehicleId;
 }
 

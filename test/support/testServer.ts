@@ -1,7 +1,7 @@
+import { clearEmulators } from '../../dev/clearEmulators';
 import { FakePushGateway } from '../../dev/FakePushGateway';
 import { createDevDependencies } from '../../dev/functions/dependencies';
 import { createAccount, createCaller } from '../../dev/seed/accounts';
-import { FIRESTORE_EMULATOR_URL, HOST, PORTS } from '../../dev/settings';
 import { runAllJobs } from '../../functions/src/jobs';
 import { FakeAlarmPanel, FakeOperationsCenter } from '../fakes/operatorFakes';
 
@@ -29,14 +29,7 @@ beforeEach(async () => {
     pushGateway: new FakePushGateway(),
     taskScheduler: { scheduleJob: jest.fn() },
   });
-  await fetch(
-    `${FIRESTORE_EMULATOR_URL}/projects/${projectId}/databases/(default)/documents`,
-    { method: 'DELETE' },
-  );
-  await fetch(
-    `http://${HOST}:${PORTS.auth}/emulator/v1/projects/${projectId}/accounts`,
-    { method: 'DELETE' },
-  );
+  await clearEmulators(projectId);
 });
 
 afterAll(() => database.firestore.terminate());
