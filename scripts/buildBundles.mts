@@ -15,6 +15,7 @@ for (const platform of ['android', 'ios']) {
     `--platform=${platform}`,
     '--dev=false',
     '--entry-file=index.js',
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}`,
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
