@@ -15,3 +15,12 @@ export function normalizeMobileNumber(
     parsed.country === 'AR' && !parsed.nationalNumber.startsWith('9');
   return lacksMobilePrefix ? `+549${parsed.nationalNumber}` : parsed.number;
 }
+
+/** Groups the digits of an E.164 number for display. Any other text is returned as it is. */
+export function formatPhoneNumber(text: string): string {
+  return (
+    parsePhoneNumberFromString(text, {
+      extract: false,
+    })?.formatInternational() ?? text
+  );
+}

@@ -34,6 +34,9 @@ export async function runWithEmulators(
   });
   try {
     await runTask();
+  } catch (error) {
+    console.error(String(error));
+    process.exitCode = 1;
   } finally {
     await emulators.stop();
   }

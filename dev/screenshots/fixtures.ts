@@ -38,11 +38,11 @@ function scaleText({
 
 async function createPhone(
   page: Page,
-  locale: string,
+  locale: string | undefined,
   outputDirectory: string,
   textScale: number,
 ) {
-  const { t } = await createI18n(locale);
+  const { t } = await createI18n(locale ?? 'en');
   return {
     /** Opens the preview, signed in as `userId` if given, and refusing the permissions in `deny`. */
     async openApp(userId = '', deny = '') {
@@ -81,11 +81,7 @@ export const test = baseTest.extend<{
   phone: Awaited<ReturnType<typeof createPhone>>;
 }>({
   textScale: [1, { option: true }],
-  async phone(
-    { page, locale = 'en', viewport, textScale },
-    provide,
-    { project },
-  ) {
+  async phone({ page, locale, viewport, textScale }, provide, { project }) {
     await clearEmulators();
     await seedDemoData();
     await advanceDemoActivity(server.database, 30);

@@ -54,7 +54,11 @@ export function CodeInput({
             isFocused && styles.focused,
           ]}
         >
-          <AppText variant="title">{isSecret && symbol ? '•' : symbol}</AppText>
+          {isSecret && symbol ? (
+            <View style={styles.dot} />
+          ) : (
+            <AppText variant="title">{symbol}</AppText>
+          )}
         </View>
       )}
     />
@@ -72,6 +76,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.track,
     backgroundColor: colors.surface,
+  },
+  dot: {
+    width: 12,
+    height: 12,
+    borderRadius: radii.full,
+    backgroundColor: colors.primary,
   },
   optional: { borderStyle: 'dashed' },
   invalid: { borderColor: colors.danger },

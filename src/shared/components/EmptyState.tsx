@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import type { Tone } from '../constants/theme';
+import { StyleSheet } from 'react-native';
+import { spacing, type Tone } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Centered, Column } from './Layout';
@@ -29,10 +30,14 @@ export function EmptyState({
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>
-      <AppText color="secondary" align="center">
+      <AppText color="secondary" align="center" style={styles.message}>
         {message}
       </AppText>
       {children && <Column gap="sm">{children}</Column>}
     </Centered>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: spacing.md, paddingBottom: spacing.xs },
+});

@@ -45,6 +45,5 @@ const styles = StyleSheet.create({
   centered: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingVertical: spacing.lg,
   },
 });

@@ -61,7 +61,7 @@ export function TextField<Values extends FieldValues, Output>({
           }}
           autoCorrect={false}
           keyboardAppearance="dark"
-          placeholderTextColor={colors.disabled}
+          placeholderTextColor={applyOpacity(colors.secondary, 0.75)}
           selectionColor={colors.accent}
           style={[
             styles.input,

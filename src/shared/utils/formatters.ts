@@ -47,11 +47,14 @@ export function createFormatters(t: TFunction, language: Language) {
   const formatPattern = (time: number | Date, pattern: string) =>
     format(time, pattern, { locale: DATE_LOCALES[language] });
 
-  function formatDay(time: number): string {
+  function findRelativeDayName(time: number): string | undefined {
     const dayNames = [t('time.yesterday'), t('time.today'), t('time.tomorrow')];
+    return dayNames[differenceInCalendarDays(time, Date.now()) + 1];
+  }
+
+  function formatDay(time: number): string {
     return (
-      dayNames[differenceInCalendarDays(time, Date.now()) + 1] ??
-      formatPattern(time, t('time.dayPattern'))
+      findRelativeDayName(time) ?? formatPattern(time, t('time.dayPattern'))
     );
   }
 
@@ -82,7 +85,10 @@ export function createFormatters(t: TFunction, language: Language) {
     formatAge,
     formatList,
     formatDayAndTime: (time: number) =>
-      t('time.dayAndTime', { day: formatDay(time), time: formatTime(time) }),
+      t(findRelativeDayName(time) ? 'time.dayAndTime' : 'time.dateAndTime', {
+        day: formatDay(time),
+        time: formatTime(time),
+      }),
     formatDate: (time: number | Date) =>
       formatPattern(
         time,

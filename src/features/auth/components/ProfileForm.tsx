@@ -8,7 +8,10 @@ import {
   MAX_DISPLAY_NAME_LENGTH,
 } from '../../../../contracts/accounts';
 import { countrySchema } from '../../../../contracts/countries';
-import { normalizeMobileNumber } from '../../../../contracts/phone';
+import {
+  formatPhoneNumber,
+  normalizeMobileNumber,
+} from '../../../../contracts/phone';
 import { DiscardGuard } from '../../../shared/components/DiscardGuard';
 import { FieldMessage } from '../../../shared/components/FieldMessage';
 import { OptionGroup } from '../../../shared/components/OptionGroup';
@@ -57,7 +60,7 @@ export function ProfileForm({
     defaultValues: {
       displayName: profile.displayName,
       country: profile.country,
-      phone: profile.phone ?? '',
+      phone: formatPhoneNumber(profile.phone ?? ''),
     },
   });
 

@@ -1,3 +1,4 @@
+import { formatPhoneNumber } from '../../../../contracts/phone';
 import { useUserId } from '../../../shared/hooks/useEnvironment';
 import { selectAll, useLiveQuery } from '../../../shared/hooks/useLiveQuery';
 import { defineLiveQuery } from '../../../shared/services/liveQueries';
@@ -19,7 +20,7 @@ export function getInviteeName({
   inviteeName,
   invitee,
 }: Contact | SiteGuest): string {
-  return inviteeName ?? invitee;
+  return inviteeName ?? formatPhoneNumber(invitee);
 }
 
 /** The user's pending and authorized contacts. */

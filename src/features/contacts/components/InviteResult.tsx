@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isEmailInvitee } from '../../../../contracts/invites';
+import { formatPhoneNumber } from '../../../../contracts/phone';
 import { AppText } from '../../../shared/components/AppText';
 import { Button } from '../../../shared/components/Button';
 import { Card } from '../../../shared/components/Card';
@@ -58,7 +59,9 @@ export function InviteResult({
       <EmptyState
         icon="message-text-outline"
         title={t('invites.codeTitle')}
-        message={t('invites.codeMessage', { invitee })}
+        message={t('invites.codeMessage', {
+          invitee: formatPhoneNumber(invitee),
+        })}
       >
         <Card isPadded tone="accent">
           <AppText selectable variant="title" align="center">

@@ -65,6 +65,8 @@ export async function createSharingController(
   );
 
   function updateUploads(sessionIds: string[]): void {
+    // Subscribed first, so that it stops an expired upload before the fix reaches it.
+    setExpiryCheckActive(sessionIds.length > 0);
     for (const [sessionId, stopUpload] of uploads) {
       if (!sessionIds.includes(sessionId)) {
         stopUpload();
@@ -74,7 +76,6 @@ export async function createSharingController(
     for (const sessionId of sessionIds.filter(id => !uploads.has(id))) {
       uploads.set(sessionId, startLivePointUpload(services, sessionId));
     }
-    setExpiryCheckActive(uploads.size > 0);
     setBackgroundTask(environment, 'sharing', uploads.size > 0);
   }
 

@@ -8,10 +8,11 @@ import {
   CallEmergencyButton,
 } from '../../../shared/components/CallButtons';
 import { Chip } from '../../../shared/components/Chip';
-import { EmptyState } from '../../../shared/components/EmptyState';
-import { Column, Row } from '../../../shared/components/Layout';
+import { Icon } from '../../../shared/components/Icon';
+import { Centered, Column, Row } from '../../../shared/components/Layout';
 import { MapScreen } from '../../../shared/components/map/MapScreen';
-import { Screen } from '../../../shared/components/Screen';
+import { ProgressRing } from '../../../shared/components/ProgressRing';
+import { BackButton, Screen } from '../../../shared/components/Screen';
 import { useCallable } from '../../../shared/hooks/useCallable';
 import { useIsOnline } from '../../../shared/hooks/useEnvironment';
 import { useErrorText } from '../../../shared/hooks/useErrorText';
@@ -24,6 +25,7 @@ import {
   PersonLayers,
   PositionDetails,
 } from '../../sharing/components/PersonPosition';
+import { SosBackground } from './SosBackground';
 
 interface EmergencyProps {
   notification: Extract<AppNotification, { type: 'sos' | 'escort_expired' }>;
@@ -91,12 +93,21 @@ export function IncomingEmergency({ notification }: EmergencyProps) {
 
   if (!position) {
     return (
-      <Screen headerRight={timeChip} footer={actions}>
-        <EmptyState
-          {...NOTIFICATION_STYLES[type]}
-          title={title}
-          message={t('incoming.locationUnavailable')}
-        />
+      <Screen
+        background={<SosBackground />}
+        headerLeft={<BackButton variant="translucent" />}
+        headerRight={timeChip}
+        footer={actions}
+      >
+        <Centered>
+          <ProgressRing size={160} color="primary" isPulsing>
+            <Icon name={NOTIFICATION_STYLES[type].icon} size={72} />
+          </ProgressRing>
+          <AppText role="heading" variant="title" align="center">
+            {title}
+          </AppText>
+          <AppText align="center">{t('incoming.locationUnavailable')}</AppText>
+        </Centered>
       </Screen>
     );
   }

@@ -7,6 +7,7 @@ import {
   sizes,
   type Tone,
 } from '../../constants/theme';
+import { usePulse } from '../../hooks/useMotion';
 import { getInitial } from '../../utils/formatters';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
@@ -18,7 +19,26 @@ interface MapPinProps {
   tone?: Tone;
 }
 
-export function MapPin({ name, icon, tone = 'accent' }: MapPinProps) {
+/** A pin with the danger tone has pulsing rings around it. */
+export function MapPin(props: MapPinProps) {
+  const isAlert = props.tone === 'danger';
+  const opacity = usePulse(isAlert);
+  if (!isAlert) {
+    return <Pin {...props} />;
+  }
+  return (
+    <View style={styles.alertFrame}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.alertRing, { opacity }]}
+      >
+        <View style={styles.alertRing} />
+      </Animated.View>
+      <Pin {...props} />
+    </View>
+  );
+}
+
+function Pin({ name, icon, tone = 'accent' }: MapPinProps) {
   return (
     <View
       accessible
@@ -48,6 +68,18 @@ export function MapPin({ name, icon, tone = 'accent' }: MapPinProps) {
 }
 
 const styles = StyleSheet.create({
+  alertFrame: {
+    width: 180,
+    height: 180,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  alertRing: {
+    flex: 1,
+    padding: 32,
+    borderRadius: radii.full,
+    backgroundColor: applyOpacity(colors.danger, 0.14),
+  },
   halo: { padding: 7, borderRadius: radii.full },
   pin: {
     width: sizes.marker,
