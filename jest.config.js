@@ -30,6 +30,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'app',
       preset: '@react-native/jest-preset',
+      transform: { '\\.mjs$': 'babel-jest' },
       testMatch: ['<rootDir>/test/app/**/*.test.{ts,tsx}'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpApp.ts'],
     },
