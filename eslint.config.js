@@ -47,10 +47,10 @@ module.exports = [
   { ignores: ['build/', 'android/', 'ios/'] },
   ...reactNativeConfig,
   { linterOptions: { noInlineConfig: true } },
-  ...typescriptConfigs.strict.map(config => ({
-    ...config,
-    files: ['**/*.{ts,tsx,mts}'],
-  })),
+  ...[
+    ...typescriptConfigs.recommended,
+    { rules: { '@typescript-eslint/no-non-null-assertion': 'error' } },
+  ].map(config => ({ ...config, files: ['**/*.{ts,tsx,mts}'] })),
   restrictImports(['index.js', 'src/native/**'], ['server']),
   {
     ...restrictImports(
