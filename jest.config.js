@@ -37,7 +37,7 @@ module.exports = {
     {
       ...sharedOptions,
       displayName: 'functions',
-      testMatch: ['<rootDir>/test/{functions,dev}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{functions,client,dev}/**/*.test.ts'],
       setupFilesAfterEnv: ['<rootDir>/test/support/setUpFunctions.ts'],
     },
     {

@@ -12,7 +12,6 @@ import {
   advanceClock,
   database,
   readDocuments,
-  readNotifications,
   runJobsAfter,
   server,
 } from '../../support/testServer';
