@@ -41,7 +41,7 @@ export function createLabelSchema(maxLength: number) {
 }
 
 /** Uppercases a typed code and removes the spaces, dots and dashes that group it. */
-export function normalizeCode(text: string): string {
+function normalizeCode(text: string): string {
   return text.replace(/[\s.·\u2010-\u2015-]/g, '').toUpperCase();
 }
 

@@ -16,7 +16,7 @@ export const LIVE_POINT = {
 };
 
 /** `deleted` has an ID token and no profile. `anonymous` is signed out. */
-export const ROLES = [
+const ROLES = [
   'owner',
   'viewer',
   'recipient',

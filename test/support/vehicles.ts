@@ -9,7 +9,7 @@ import {
   server,
 } from './testServer';
 
-export const AUTO_SUBSCRIPTION = {
+const AUTO_SUBSCRIPTION = {
   kind: 'auto',
   status: 'active',
   country: 'AR',

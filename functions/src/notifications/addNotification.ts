@@ -7,7 +7,7 @@ import type { Dependencies } from '../dependencies';
 import type { Writer } from '../shared/database';
 import { deriveId } from '../shared/hashing';
 
-export interface NewNotification {
+interface NewNotification {
   userId: string;
   refId: string;
   content: NotificationContent;

@@ -1,7 +1,7 @@
 import type { ErrorDetails, ErrorReason } from '../../../contracts/errors';
 
 /** `network` covers no connection, a timeout and an unexpected server failure. */
-export type RequestErrorReason = ErrorReason | 'network';
+type RequestErrorReason = ErrorReason | 'network';
 
 const TRANSIENT_REASONS: RequestErrorReason[] = [
   'network',

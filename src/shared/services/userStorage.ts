@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../types/services';
 
-export interface UserStorage extends KeyValueStorage {
+interface UserStorage extends KeyValueStorage {
   /** Removes every key that was used, and drops later writes, such as a throttled save. */
   erase(): Promise<void>;
 }
