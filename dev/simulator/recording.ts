@@ -11,7 +11,7 @@ const REQUIRED_COLUMNS = ['ts', 'lat', 'lng'];
 
 const numberSchema = z
   .string()
-  .regex(/^[+-]?\d+([.,]\d+)?$/, 'expected a number')
+  .regex(/^[+-]?\d+([.,]\d+)?(e[+-]?\d+)?$/i, 'expected a number')
   .transform(text => Number(text.replace(',', '.')));
 const optionalNumberSchema = z.preprocess(
   text => text || undefined,
