@@ -1,3 +1,5 @@
+import { createInterface } from 'node:readline';
+import { PassThrough } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
 import { SECOND_MS } from '../contracts/time';
 import { runAllJobs } from '../functions/src/jobs';
@@ -25,7 +27,15 @@ await startSmtpServer(PORTS.smtp, ({ to, text }) =>
     `\n[mail] To: ${to}\n${text.replace(/\n+/g, '\n').trim().replace(/^/gm, '[mail] ')}\n`,
   ),
 );
+// The Functions SDK logs a debug line for every callable request.
+const outputStream = new PassThrough();
+createInterface({ input: outputStream }).on('line', line => {
+  if (!line.includes('Callable request verification passed')) {
+    console.log(line);
+  }
+});
 const emulators = await startEmulators({
+  outputStream,
   otherCommands: [
     {
       name: 'metro',
