@@ -47,6 +47,15 @@ test('a vehicle stops showing as protected when its last fix is 10 minutes old',
   expect(screen.getByText('Offline')).toBeOnTheScreen();
 });
 
+test('a vehicle with an unread theft alert does not show as protected', async () => {
+  await startApp({
+    ...createVehicle({ parked: true }),
+    ...createNotification('moved_parked'),
+  });
+  expect(screen.queryByText('Protected')).toBeNull();
+  expect(screen.getByText('Possible theft')).toBeOnTheScreen();
+});
+
 test("a fix re-renders only its own vehicle's card", async () => {
   await startApp({
     ...createVehicle(),
@@ -84,6 +93,13 @@ describe('on the vehicle map', () => {
     });
     await pressButtons(/Cronos/);
     await emitLayout();
+  });
+
+  test('a theft alert that arrives stays on the map until dismissed', async () => {
+    await setDocuments(createNotification('moved_parked'));
+    expect(screen.getByRole('alert')).toHaveTextContent(/Cronos moved/);
+    await pressButtons('Dismiss');
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   test('an old fix shows the stale banner', async () => {

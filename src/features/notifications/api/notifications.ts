@@ -29,6 +29,18 @@ export function useUnreadNotifications(): AppNotification[] {
   return useLiveQuery(createUnreadQuery(useUserId()), selectAll).data ?? [];
 }
 
+/** Returns the IDs of a vehicle's unread movement and tamper alerts, latest first. */
+export function useUnreadTheftAlertIds(vehicleId: string): string[] {
+  const selectIds = (notifications: AppNotification[]) =>
+    notifications
+      .filter(
+        ({ refId, type }) =>
+          refId === vehicleId && (type === 'moved_parked' || type === 'tamper'),
+      )
+      .map(({ id }) => id);
+  return useLiveQuery(createUnreadQuery(useUserId()), selectIds).data ?? [];
+}
+
 export function useNotificationPages() {
   const userId = useUserId();
   return usePagedQuery(limit =>

@@ -5,7 +5,11 @@ import { Banner } from '../../../shared/components/Banner';
 import { useAge, useLanguage } from '../../../shared/hooks/useFormatters';
 import type { Vehicle } from '../../../shared/types/documents';
 import { formatTime } from '../../../shared/utils/formatters';
-import { useNotification } from '../../notifications/api/notifications';
+import {
+  useMarkRead,
+  useNotification,
+  useUnreadTheftAlertIds,
+} from '../../notifications/api/notifications';
 import { useVehicleStatus } from '../hooks/useVehicleStatus';
 import { VehicleOfflineBanner } from './VehicleGate';
 
@@ -19,8 +23,17 @@ function StaleBanner({ lastFixMs }: { lastFixMs: number }) {
   );
 }
 
-function TheftAlertBanner({ notificationId }: { notificationId: string }) {
+function TheftAlertBanner({
+  vehicleId,
+  notificationId,
+}: {
+  vehicleId: string;
+  notificationId: string;
+}) {
+  const { t } = useTranslation();
   const language = useLanguage();
+  const unreadIds = useUnreadTheftAlertIds(vehicleId);
+  const markRead = useMarkRead();
   const notification = useNotification(notificationId).data;
   if (!notification) {
     return null;
@@ -31,6 +44,14 @@ function TheftAlertBanner({ notificationId }: { notificationId: string }) {
       tone="danger"
       icon="car-emergency"
       message={`${formatTime(notification.ts)} · ${title}. ${body}.`}
+      action={
+        unreadIds.length > 0
+          ? {
+              label: t('theft.dismiss'),
+              onPress: () => markRead.mutate(unreadIds),
+            }
+          : undefined
+      }
     />
   );
 }
@@ -52,7 +73,10 @@ export function VehicleBanners({
   return (
     <>
       {theftNotificationId ? (
-        <TheftAlertBanner notificationId={theftNotificationId} />
+        <TheftAlertBanner
+          vehicleId={vehicle.id}
+          notificationId={theftNotificationId}
+        />
       ) : null}
       {theftReportedAt !== null && Date.now() - theftReportedAt < DAY_MS && (
         <Banner

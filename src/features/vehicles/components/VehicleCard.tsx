@@ -13,6 +13,7 @@ import { useAppNavigation } from '../../../shared/hooks/useAppNavigation';
 import type { Vehicle } from '../../../shared/types/documents';
 import { capitalizeText, formatSpeed } from '../../../shared/utils/formatters';
 import { getRegionAround } from '../../../shared/utils/mapRegions';
+import { useUnreadTheftAlertIds } from '../../notifications/api/notifications';
 import { useVehicle } from '../api/vehicles';
 import { useVehicleStatus } from '../hooks/useVehicleStatus';
 import { LicensePlate } from './LicensePlate';
@@ -20,9 +21,27 @@ import { VehiclePin, VehicleStatusChip } from './VehicleIndicators';
 
 const THUMBNAIL_RADIUS_M = 200;
 
-function VehicleThumbnail({ vehicle }: { vehicle: Vehicle }) {
+function ProtectionChip({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useTranslation();
   const isProtected = useVehicleStatus(vehicle) === 'parked' && vehicle.parked;
+  const hasTheftAlert = useUnreadTheftAlertIds(vehicle.id).length > 0;
+  if (hasTheftAlert) {
+    return (
+      <Chip tone="danger" icon="car-emergency" label={t('theft.suspected')} />
+    );
+  }
+  return (
+    isProtected && (
+      <Chip
+        tone="success"
+        icon="shield-check"
+        label={t('vehicles.protected')}
+      />
+    )
+  );
+}
+
+function VehicleThumbnail({ vehicle }: { vehicle: Vehicle }) {
   if (!vehicle.lastFix) {
     return (
       <View style={[styles.map, styles.emptyMap]}>
@@ -39,15 +58,9 @@ function VehicleThumbnail({ vehicle }: { vehicle: Vehicle }) {
       >
         <VehiclePin vehicle={vehicle} />
       </MapThumbnail>
-      {isProtected && (
-        <View style={styles.protectedChip}>
-          <Chip
-            tone="success"
-            icon="shield-check"
-            label={t('vehicles.protected')}
-          />
-        </View>
-      )}
+      <View style={styles.protectionChip}>
+        <ProtectionChip vehicle={vehicle} />
+      </View>
     </>
   );
 }
@@ -112,7 +125,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.mapGround,
   },
-  protectedChip: { position: 'absolute', top: 10, left: 10 },
+  protectionChip: { position: 'absolute', top: 10, left: 10 },
   details: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   identity: { flexWrap: 'wrap', rowGap: 0 },
   alias: { flexShrink: 1 },

@@ -13,6 +13,7 @@ import { useRegionAround } from '../../../shared/hooks/useRegionAround';
 import type { Vehicle } from '../../../shared/types/documents';
 import type { ScreenProps } from '../../../shared/types/navigation';
 import { formatSpeed } from '../../../shared/utils/formatters';
+import { useUnreadTheftAlertIds } from '../../notifications/api/notifications';
 import { ZoneLayers } from '../../zones/components/ZoneLayers';
 import { LicensePlate } from '../components/LicensePlate';
 import { ParkedModeCard } from '../components/ParkedModeCard';
@@ -65,18 +66,20 @@ function VehicleMap({
   const operationsPhone = useOperationsPhone();
   const region = useRegionAround(vehicle.lastFix);
   const [hasMapFailed, setHasMapFailed] = useState(false);
-  const isTheftAlert = theftNotificationId !== undefined;
+  const [alertId = theftNotificationId] = useUnreadTheftAlertIds(vehicle.id);
+  const hasAlert = alertId !== undefined;
+  const wasOpenedByAlert = theftNotificationId !== undefined;
 
   return (
     <MapScreen
       region={region}
       isLive
-      tone={isTheftAlert ? 'danger' : 'accent'}
+      tone={hasAlert ? 'danger' : 'accent'}
       onLoadStateChange={setHasMapFailed}
       banners={
         <VehicleBanners
           vehicle={vehicle}
-          theftNotificationId={theftNotificationId}
+          theftNotificationId={alertId}
           hasMapFailed={hasMapFailed}
         />
       }
@@ -84,7 +87,7 @@ function VehicleMap({
       body={
         <>
           <ParkedModeCard vehicle={vehicle} />
-          {!isTheftAlert && (
+          {!wasOpenedByAlert && (
             <>
               <VehicleTiles vehicle={vehicle} />
               <Row>
@@ -116,7 +119,7 @@ function VehicleMap({
             variant="danger"
             label={t('theft.callRecovery')}
           />
-          {isTheftAlert && (
+          {wasOpenedByAlert && (
             <ReportTheftButton variant="secondary" vehicle={vehicle} />
           )}
         </>
@@ -125,7 +128,7 @@ function VehicleMap({
       <ZoneLayers zones={vehicle.zones} />
       {vehicle.lastFix && (
         <MovingMarker position={vehicle.lastFix}>
-          <VehiclePin vehicle={vehicle} isAlert={isTheftAlert} />
+          <VehiclePin vehicle={vehicle} isAlert={hasAlert} />
         </MovingMarker>
       )}
     </MapScreen>
