@@ -82,14 +82,16 @@ function MapView({
 
   useEffect(() => {
     if (map && !isCameraDetached) {
-      const zoom = camera.zoom + LEAFLET_ZOOM_OFFSET;
+      // Leaflet animates a pan only at an unchanged zoom, and the camera's varies with latitude.
+      const zoom = Math.floor(camera.zoom * 10) / 10 + LEAFLET_ZOOM_OFFSET;
       map.setView(
         map.unproject(
           map.project(camera.center, zoom).add([0, centerOffsetY]),
           zoom,
         ),
         zoom,
-        { duration: 0.8, easeLinearity: 1 },
+
+        { animate: true, duration: 0.8, easeLinearity: 1 },
       );
     }
   }, [map, camera, isCameraDetached, centerOffsetY]);
