@@ -92,7 +92,7 @@ export async function startUserSession(
         .sessions.forEach(({ id }) => sharing.endSession(id, 'cancelled'));
       const token = app.deviceStore.getState().installationToken;
       await Promise.all([
-        outbox.flush(),
+        outbox.flushCalls(),
         backend
           .callFunction('unregisterPushToken', { token })
           .catch(crashReporter.reportError),

@@ -91,6 +91,16 @@ describe('with a contact', () => {
     expect(retryInputs).toEqual([firstInput, firstInput]);
   });
 
+  test('a position is still attached after a lost response and a restart', async () => {
+    phone.backend.refuseCalls('sendSos', 'network');
+    await holdSos();
+    await emitPosition(50);
+    await restartApp();
+    expect(phone.backend.getInputs('updateSosPosition')).toMatchObject([
+      { position: getPosition(50) },
+    ]);
+  });
+
   test('one tap cancels within 5 seconds', async () => {
     await holdSos();
     await pressButtons(/it was a mistake/);
@@ -133,6 +143,14 @@ describe('queued offline', () => {
   test('it is sent as soon as the connection returns', async () => {
     await setOnline(true);
     expect(screen.getByText('SOS sent')).toBeOnTheScreen();
+  });
+
+  test('a position found while it waits is sent with it', async () => {
+    await emitPosition(50);
+    await setOnline(true);
+    expect(phone.backend.getInputs('sendSos')).toMatchObject([
+      { position: getPosition(50) },
+    ]);
   });
 
   test('it survives a restart and is sent once, with its original time and first position', async () => {

@@ -34,11 +34,15 @@ interface OutboxState {
 /** A persisted queue of the calls that must not be lost. Every call in it is idempotent. */
 export interface Outbox {
   store: StoreApi<OutboxState>;
-  enqueue(call: OutboxCall): void;
+  /** Adds `call` in place of the queued calls that match `isReplaced`, and attempts it. */
+  enqueueCall(
+    call: OutboxCall,
+    isReplaced?: (queued: OutboxCall) => boolean,
+  ): void;
   removeCalls(predicate: (call: OutboxCall) => boolean): void;
   watchSettled(listener: SettledListener): Unsubscribe;
   /** Attempts every call that is not in flight, and resolves when all attempts have ended. */
-  flush(): Promise<void>;
+  flushCalls(): Promise<void>;
   /** Flushes now, at each interval and whenever the connection returns. */
   start(): Unsubscribe;
 }
@@ -78,7 +82,7 @@ export async function createOutbox(
     removeCalls(other => other === call);
   }
 
-  async function flush(): Promise<void> {
+  async function flushCalls(): Promise<void> {
     for (const call of store
       .getState()
       .calls.filter(queued => !attempts.has(queued))) {
@@ -96,26 +100,28 @@ export async function createOutbox(
 
   return {
     store,
-    flush,
+    flushCalls,
     removeCalls,
-    enqueue(call) {
-      store.setState(({ calls }) => ({ calls: [...calls, call] }));
-      flush();
+    enqueueCall(call, isReplaced) {
+      store.setState(({ calls }) => ({
+        calls: [...calls.filter(queued => !isReplaced?.(queued)), call],
+      }));
+      flushCalls();
     },
     watchSettled(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
     start() {
-      const timer = setInterval(flush, OUTBOX_RETRY_INTERVAL_MS);
+      const timer = setInterval(flushCalls, OUTBOX_RETRY_INTERVAL_MS);
       updateBackgroundTask();
-      flush();
+      flushCalls();
       return combineSubscriptions(
         () => clearInterval(timer),
         store.subscribe(updateBackgroundTask),
         statusStore.subscribe(
           (status, previous) =>
-            status.isOnline && !previous.isOnline && flush(),
+            status.isOnline && !previous.isOnline && flushCalls(),
         ),
         () => setBackgroundTask(environment, 'outbox', false),
       );

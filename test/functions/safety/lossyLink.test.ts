@@ -43,10 +43,13 @@ test('200 alerts each arrive once when half the requests and half the responses 
 
   let outbox = await createOutbox(environment);
   alertIds.forEach(alertId =>
-    outbox.enqueue({ name: 'sendSos', input: { alertId, ts: getIsoTime() } }),
+    outbox.enqueueCall({
+      name: 'sendSos',
+      input: { alertId, ts: getIsoTime() },
+    }),
   );
   while (outbox.store.getState().calls.length > 0) {
-    await outbox.flush();
+    await outbox.flushCalls();
     outbox = await createOutbox(environment);
   }
 

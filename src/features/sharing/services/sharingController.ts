@@ -148,7 +148,7 @@ export async function createSharingController(
       return sessionId;
     },
     endSession(sessionId, endReason) {
-      outbox.enqueue({
+      outbox.enqueueCall({
         name: 'endShareSession',
         input: { sessionId, endReason },
       });

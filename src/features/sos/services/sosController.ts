@@ -12,6 +12,7 @@ import {
 import {
   OUTBOX_RETRY_INTERVAL_MS,
   type Outbox,
+  type OutboxCall,
   type SettledListener,
 } from '../../../shared/services/outbox';
 import type { Unsubscribe } from '../../../shared/types/backend';
@@ -33,6 +34,8 @@ export interface OwnSos {
   earlierAlertIds: string[];
   ts: number;
   position: DevicePosition | null;
+  /** True if the position came after the first attempt, which the server may have stored without it. */
+  isPositionLate: boolean;
   status: SosStatus;
 }
 
@@ -101,19 +104,24 @@ export async function createSosController(
     updateResources();
   }
 
+  /** Replaces any queued send of the same alert. */
   function enqueueSend({ alertId, ts, position }: OwnSos): void {
-    outbox.enqueue({
+    const sendCall: OutboxCall = {
       name: 'sendSos',
       input: {
         alertId,
         ts: new Date(ts).toISOString(),
         position: position && serializePosition(position),
       },
-    });
+    };
+    outbox.enqueueCall(
+      sendCall,
+      call => call.name === 'sendSos' && call.input.alertId === alertId,
+    );
   }
 
   function enqueuePosition(alertId: string, position: DevicePosition): void {
-    outbox.enqueue({
+    outbox.enqueueCall({
       name: 'updateSosPosition',
       input: { alertId, position: serializePosition(position) },
     });
@@ -126,10 +134,12 @@ export async function createSosController(
       !alert.position &&
       isSosPositionCurrent(position.ts, alert.ts)
     ) {
+      setAlert({ ...alert, position, isPositionLate: true });
       if (alert.status === 'sent') {
         enqueuePosition(alert.alertId, position);
+      } else {
+        enqueueSend({ ...alert, position });
       }
-      setAlert({ ...alert, position });
     }
     // Android's timers stall while the CPU sleeps, so each fix also triggers an overdue retry.
     const { lastFailureMs } = outbox.store.getState();
@@ -137,7 +147,7 @@ export async function createSosController(
       lastFailureMs !== null &&
       Date.now() - lastFailureMs > OUTBOX_RETRY_INTERVAL_MS
     ) {
-      outbox.flush();
+      outbox.flushCalls();
     }
   }
 
@@ -151,7 +161,7 @@ export async function createSosController(
       return;
     }
     const status = result?.status ?? 'failed';
-    if (status === 'sent' && alert.position && !call.input.position) {
+    if (status === 'sent' && alert.position && alert.isPositionLate) {
       enqueuePosition(alert.alertId, alert.position);
     }
     setAlert({ ...alert, status });
@@ -177,6 +187,7 @@ export async function createSosController(
         lastPosition && isSosPositionCurrent(lastPosition.ts, ts)
           ? lastPosition
           : null,
+      isPositionLate: false,
       status: 'sending',
     };
     setAlert(alert);
@@ -194,7 +205,7 @@ export async function createSosController(
       );
       // A send whose response was lost may have arrived, so the server is always told.
       [...alert.earlierAlertIds, alert.alertId].forEach(alertId =>
-        outbox.enqueue({ name: 'cancelSos', input: { alertId } }),
+        outbox.enqueueCall({ name: 'cancelSos', input: { alertId } }),
       );
       setAlert({ ...alert, status: 'cancelled', position: null });
     }
@@ -221,10 +232,7 @@ export async function createSosController(
       );
       if (alert?.status === 'sending') {
         // The app may have stopped after saving the alert and before saving the outbox.
-        outbox.removeCalls(
-          call =>
-            call.name === 'sendSos' && call.input.alertId === alert.alertId,
-        );
+
         enqueueSend(alert);
         openRoute({ name: 'Sos', params: undefined });
       }
