@@ -23,7 +23,7 @@ function scaleText({
   maxFontSize: number;
 }): void {
   for (const element of document.querySelectorAll<HTMLElement>(
-    'div[dir=auto]:not([data-scaled]), input:not([data-scaled])',
+    '[dir=auto]:not([data-scaled]), input:not([data-scaled])',
   )) {
     const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
     element.dataset.scaled = 'true';

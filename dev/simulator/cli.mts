@@ -80,7 +80,7 @@ program
     '--seconds <count>',
     'how long the replay takes',
     parseNonNegativeNumber,
-    20,
+    60,
   )
   .action((filePath, { device, seconds }) =>
     replayRecording(filePath, device, seconds),

@@ -11,7 +11,7 @@ import type { Database } from '../shared/database';
 import { processDocuments } from '../shared/paging';
 import type { VehicleRecord } from '../shared/records';
 import { detectTrips, TRIP_GAP_MS } from './rules/trips';
-import { createTripDocument, getTripId } from './tripDocuments';
+import { createTripDocument, getTripId, hasSameRoute } from './tripDocuments';
 
 /** Bounds the reads of one transaction. */
 const MAX_REBUILD_SPAN_MS = 6 * HOUR_MS;
@@ -114,16 +114,7 @@ async function rebuildInterval(
     .map(trip => createTripDocument(vehicleId, vehicle, trip))
     .filter(trip => isOverlapping(trip, interval))
     // An unchanged trip keeps the speed limit and zone names that it was driven with.
-    .map(
-      trip =>
-        oldTrips.find(
-          oldTrip =>
-            getTripId(oldTrip) === getTripId(trip) &&
-            oldTrip.km === trip.km &&
-            oldTrip.maxSpeedKmh === trip.maxSpeedKmh &&
-            oldTrip.endAt.getTime() === trip.endAt.getTime(),
-        ) ?? trip,
-    );
+    .map(trip => oldTrips.find(oldTrip => hasSameRoute(oldTrip, trip)) ?? trip);
   const getReference = (trip: TripDocument) =>
     database.getTrips(vehicleId).doc(getTripId(trip));
   oldTrips

@@ -7,6 +7,18 @@ export function getTripId(trip: TripDocument): string {
   return String(trip.startAt.getTime());
 }
 
+export function hasSameRoute(
+  first: TripDocument,
+  second: TripDocument,
+): boolean {
+  return (
+    first.startAt.getTime() === second.startAt.getTime() &&
+    first.endAt.getTime() === second.endAt.getTime() &&
+    first.km === second.km &&
+    first.maxSpeedKmh === second.maxSpeedKmh
+  );
+}
+
 export function createTripDocument(
   vehicleId: string,
   vehicle: VehicleDocument,

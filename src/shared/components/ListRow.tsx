@@ -4,7 +4,7 @@ import { sizes, spacing, type ColorName, type Tone } from '../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
-import { Column } from './Layout';
+import { Row } from './Layout';
 import { Touchable } from './Touchable';
 
 export interface ListRowProps {
@@ -36,22 +36,24 @@ export function ListRow({
   const content = (
     <View style={styles.row}>
       {icon ? <IconBadge icon={icon} tone={tone} /> : leading}
-      <Column fill>
-        <AppText variant="bodyBold" color={titleColor}>
-          {title}
-        </AppText>
-        {subtitle ? (
+      <Row fill style={styles.content}>
+        <View style={styles.text}>
+          <AppText variant="bodyBold" color={titleColor}>
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="secondary">
+              {subtitle}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
           <AppText variant="caption" color="secondary">
-            {subtitle}
+            {value}
           </AppText>
         ) : null}
-      </Column>
-      {value ? (
-        <AppText variant="caption" color="secondary">
-          {value}
-        </AppText>
-      ) : null}
-      {trailing}
+        {trailing}
+      </Row>
       {hasChevron && <Icon name="chevron-right" color="secondary" />}
     </View>
   );
@@ -71,4 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
+  // A trailing element wider than half the row wraps below the text.
+  content: { flexWrap: 'wrap', rowGap: spacing.xs },
+  text: { flexGrow: 1, flexBasis: '50%' },
 });

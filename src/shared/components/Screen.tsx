@@ -59,7 +59,12 @@ export function Screen({
         {headerLeft}
         <Column fill>
           {title ? (
-            <AppText role="heading" variant="heading" numberOfLines={1}>
+            <AppText
+              role="heading"
+              variant="heading"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {title}
             </AppText>
           ) : null}

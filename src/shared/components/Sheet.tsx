@@ -107,6 +107,7 @@ export function Sheet({
       </View>
       {body && (
         <ScrollView
+          persistentScrollbar
           keyboardShouldPersistTaps="handled"
           style={[styles.body, isCollapsed && styles.hidden]}
           contentContainerStyle={[styles.inset, styles.bodyContent]}

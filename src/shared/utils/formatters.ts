@@ -8,6 +8,7 @@ import type { Language } from '../../../contracts/accounts';
 import { formatDistance, formatNumber } from '../../../contracts/numberFormat';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../contracts/time';
 
+const NO_BREAK_SPACE = '\u00A0';
 const DATE_LOCALES = { es, en: enUS };
 
 function padNumber(value: number): string {
@@ -100,7 +101,8 @@ export function createFormatters(t: TFunction, language: Language) {
         { narrow: 'EEEEE', short: 'EEE', long: 'EEEE' }[width],
       ),
     formatNumber: (value: number) => formatNumber(value, language),
-    formatKilometers: (km: number) => `${formatNumber(km, language)} km`,
+    formatKilometers: (km: number) =>
+      `${formatNumber(km, language)}${NO_BREAK_SPACE}km`,
     formatDistance: (distanceM: number) => formatDistance(distanceM, language),
   };
 }
