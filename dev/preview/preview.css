@@ -53,7 +53,8 @@ input {
   background: #182545;
   color: white;
   font:
-    700 16px system-ui,
+    700 16px Roboto,
+    system-ui,
     Roboto,
     sans-serif;
 }
@@ -70,7 +71,8 @@ input {
   background: #e9edf7;
   color: #04121f;
   font:
-    13px system-ui,
+    13px Roboto,
+    system-ui,
     Roboto,
     sans-serif;
   text-align: left;

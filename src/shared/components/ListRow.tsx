@@ -7,6 +7,9 @@ import { IconBadge } from './IconBadge';
 import { Row } from './Layout';
 import { Touchable } from './Touchable';
 
+/** A trailing element that would leave the text less than this wraps below it. */
+const MIN_TEXT_WIDTH = 112;
+
 export interface ListRowProps {
   title: string;
   titleColor?: ColorName;
@@ -73,7 +76,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
   },
-  // A trailing element wider than half the row wraps below the text.
+
   content: { flexWrap: 'wrap', rowGap: spacing.xs },
-  text: { flexGrow: 1, flexBasis: '50%' },
+  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
 });
