@@ -96,7 +96,7 @@ export function VehicleCard({ vehicleId }: { vehicleId: string }) {
       <Card>
         <VehicleThumbnail vehicle={vehicle} />
         <Row style={styles.details}>
-          <Column fill>
+          <Column fill gap="xs">
             <Row style={styles.identity}>
               <AppText
                 variant="bodyBold"
