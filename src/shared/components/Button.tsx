@@ -99,6 +99,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
   },
   disabled: { backgroundColor: colors.surface, borderWidth: 0 },
-  fill: { flex: 1, alignSelf: 'stretch' },
+  fill: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.xs },
   label: { flexShrink: 1 },
 });
