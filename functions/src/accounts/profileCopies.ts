@@ -1,11 +1,13 @@
+import { queryCurrentContacts } from '../contacts/queries';
 import type { Dependencies } from '../dependencies';
+import { queryOpenSessions } from '../sharing/sessions';
 
 /** Copies a user's current name and phone number to the documents that other users read. */
 export async function updateProfileCopies(
   { database }: Dependencies,
   userId: string,
 ): Promise<void> {
-  const { contacts, siteGuests, shareSessions } = database;
+  const { contacts, siteGuests } = database;
   await database.firestore.runTransaction(async transaction => {
     const user = (await transaction.get(database.users.doc(userId))).data();
     if (!user) {
@@ -14,11 +16,7 @@ export async function updateProfileCopies(
     const { displayName, phone } = user;
     const [ownContacts, reverseContacts, ownGuests, guestRoles, openSessions] =
       await Promise.all([
-        transaction.get(
-          contacts
-            .where('ownerId', '==', userId)
-            .where('status', 'in', ['pending', 'authorized']),
-        ),
+        transaction.get(queryCurrentContacts(database, userId)),
         transaction.get(
           contacts
             .where('contactUserId', '==', userId)
@@ -34,11 +32,7 @@ export async function updateProfileCopies(
             .where('userId', '==', userId)
             .where('status', '==', 'accepted'),
         ),
-        transaction.get(
-          shareSessions
-            .where('userId', '==', userId)
-            .where('closedAt', '==', null),
-        ),
+        transaction.get(queryOpenSessions(database, userId)),
       ]);
     ownContacts.forEach(({ ref }) =>
       transaction.update(ref, { ownerName: displayName }),

@@ -5,21 +5,19 @@ import type { Database } from '../shared/database';
 import { createError } from '../shared/errors';
 import type { Caller, Handler } from '../shared/handlers';
 import { applyContactChange, type Contact } from './applyContactChange';
-import { queryAuthorizedContacts } from './queries';
+import { queryAuthorizedContacts, queryCurrentContacts } from './queries';
 
 export const inviteContact: Handler<'inviteContact'> = (
   dependencies,
   caller,
   { invitee, canSeeLocation },
 ) => {
-  const { contacts } = dependencies.database;
+  const { database } = dependencies;
   return createInvite<ContactDocument>(dependencies, caller, {
     kind: 'contact',
     inviteeText: invitee,
-    collection: contacts,
-    existingInvites: contacts
-      .where('ownerId', '==', caller.id)
-      .where('status', 'in', ['pending', 'authorized']),
+    collection: database.contacts,
+    existingInvites: queryCurrentContacts(database, caller.id),
     createDocument: fields => ({
       ...fields,
       contactUserId: null,

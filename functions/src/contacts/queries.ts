@@ -7,6 +7,13 @@ export interface AuthorizedContact {
   canSeeLocation: boolean;
 }
 
+/** The owner's pending and authorized contacts. */
+export function queryCurrentContacts(database: Database, ownerId: string) {
+  return database.contacts
+    .where('ownerId', '==', ownerId)
+    .where('status', 'in', ['pending', 'authorized']);
+}
+
 export function queryAuthorizedContacts(database: Database, ownerId: string) {
   return database.contacts
     .where('ownerId', '==', ownerId)
