@@ -24,6 +24,15 @@ test.beforeEach(async () => {
   [owner, contact] = [await createUser('Lucía'), await createUser('Sofía')];
 });
 
+/** Authorizes the contact, then opens the app of each user. */
+async function openLinkedApps(openApp, ownerQueryString) {
+  await addContact(owner, contact);
+  return {
+    ownerPage: await openApp(owner, ownerQueryString),
+    contactPage: await openApp(contact),
+  };
+}
+
 async function startTracking(page) {
   await pressButtons(page, 'Tracking');
   await page.getByRole('radio', { name: '15' }).click();
@@ -40,11 +49,7 @@ async function countSosNotifications() {
 test('an authorized contact sees 15 minutes of tracking on Home, and nothing after it', async ({
   openApp,
 }) => {
-  await addContact(owner, contact);
-  const [ownerPage, contactPage] = [
-    await openApp(owner),
-    await openApp(contact),
-  ];
+  const { ownerPage, contactPage } = await openLinkedApps(openApp);
   await startTracking(ownerPage);
   await pressButtons(contactPage, /Lucía.*15 min left/);
   await expect(contactPage.getByRole('img', { name: 'Lucía' })).toBeVisible();
@@ -95,11 +100,7 @@ test('a contact who is not authorized sees no live position until accepting', as
 test('clearing the location flag hides a position that is on screen', async ({
   openApp,
 }) => {
-  await addContact(owner, contact);
-  const [ownerPage, contactPage] = [
-    await openApp(owner),
-    await openApp(contact),
-  ];
+  const { ownerPage, contactPage } = await openLinkedApps(openApp);
   await startTracking(ownerPage);
   await pressButtons(contactPage, /Lucía.*min left/);
   await expect(contactPage.getByRole('img', { name: 'Lucía' })).toBeVisible();
@@ -130,11 +131,7 @@ test('a phone invite is accepted with its code and returned', async ({
 test('an SOS held in airplane mode is queued and arrives when the connection returns', async ({
   openApp,
 }) => {
-  await addContact(owner, contact);
-  const [ownerPage, contactPage] = [
-    await openApp(owner),
-    await openApp(contact),
-  ];
+  const { ownerPage, contactPage } = await openLinkedApps(openApp);
   await ownerPage.context().setOffline(true);
   await beginSosHold(ownerPage);
   await expect(getButton(ownerPage, 'Call Sofía')).toBeVisible();
@@ -152,11 +149,10 @@ test('an SOS held in airplane mode is queued and arrives when the connection ret
 test('an SOS from an offline cold start without location permission survives a restart and arrives once', async ({
   openApp,
 }) => {
-  await addContact(owner, contact);
-  const [ownerPage, contactPage] = [
-    await openApp(owner, '&deny=location'),
-    await openApp(contact),
-  ];
+  const { ownerPage, contactPage } = await openLinkedApps(
+    openApp,
+    '&deny=location',
+  );
   await waitUntilStored(ownerPage, 'Sofía');
   const unblockServer = await blockServer(ownerPage);
   await ownerPage.reload();
@@ -174,11 +170,7 @@ test('an SOS from an offline cold start without location permission survives a r
 test('an expired escort alerts the contact until the user answers', async ({
   openApp,
 }) => {
-  await addContact(owner, contact);
-  const [ownerPage, contactPage] = [
-    await openApp(owner),
-    await openApp(contact),
-  ];
+  const { ownerPage, contactPage } = await openLinkedApps(openApp);
   await pressButtons(
     ownerPage,
     'Escort',
