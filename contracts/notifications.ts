@@ -82,6 +82,16 @@ export type NotificationDocument = NotificationContent & {
   resolvedAt: Date | null;
 };
 
+/** The types that can hold the sender's position and that a contact can acknowledge. */
+export const EMERGENCY_TYPES = ['sos', 'escort_expired'] as const;
+export type EmergencyType = (typeof EMERGENCY_TYPES)[number];
+
+export function isEmergency<Content extends NotificationContent>(
+  content: Content,
+): content is Extract<Content, { type: EmergencyType }> {
+  return EMERGENCY_TYPES.some(type => type === content.type);
+}
+
 export const NOTIFICATION_CATEGORIES = [
   'theft',
   'zones',

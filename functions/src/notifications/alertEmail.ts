@@ -3,7 +3,11 @@ import {
   COUNTRY_TIME_ZONES,
   EMERGENCY_NUMBERS,
 } from '../../../contracts/countries';
-import type { NotificationDocument } from '../../../contracts/notifications';
+import { formatCoordinates } from '../../../contracts/geo';
+import {
+  isEmergency,
+  type NotificationDocument,
+} from '../../../contracts/notifications';
 import { describeNotification } from '../../../contracts/notificationText';
 import type { EmailMessage } from '../dependencies';
 import { renderEmail } from '../shared/emailLayout';
@@ -27,13 +31,13 @@ function describeSender(
   notification: NotificationDocument,
   language: Language,
 ): string[] {
-  if (notification.type !== 'sos' && notification.type !== 'escort_expired') {
+  if (!isEmergency(notification)) {
     return [];
   }
   const labels = LABELS[language];
   const { position, params } = notification;
   const positionLine = position
-    ? `${labels.position}: ${position.lat.toFixed(5)}, ${position.lng.toFixed(5)} (±${Math.round(position.accuracyM)} m)`
+    ? `${labels.position}: ${formatCoordinates(position)} (±${Math.round(position.accuracyM)} m)`
     : labels.noPosition;
   return params.senderPhone
     ? [positionLine, `${labels.phone}: ${params.senderPhone}`]

@@ -1,13 +1,11 @@
 import type { QuerySnapshot, Transaction } from 'firebase-admin/firestore';
+import { EMERGENCY_TYPES, isEmergency } from '../../../contracts/notifications';
 import { queryAuthorizedContacts } from '../contacts/queries';
 import type { Database } from '../shared/database';
 import { createError } from '../shared/errors';
 import type { Handler } from '../shared/handlers';
 import type { NotificationRecord } from '../shared/records';
 import { addNotification } from './addNotification';
-
-/** The notification types that can hold the sender's position. */
-const EMERGENCY_TYPES = ['sos', 'escort_expired'];
 
 export function queryEmergencyNotifications(
   database: Database,
@@ -41,7 +39,7 @@ export const acknowledgeAlert: Handler<'acknowledgeAlert'> = async (
     if (
       notification?.userId !== caller.id ||
       !notification.senderId ||
-      !EMERGENCY_TYPES.includes(notification.type)
+      !isEmergency(notification)
     ) {
       throw createError(
         'not_found',

@@ -3,6 +3,7 @@ import { EMERGENCY_NUMBERS } from '../../../contracts/countries';
 import { useCountry } from '../hooks/useAccount';
 import { useDialer } from '../hooks/useDialer';
 import { Button, type ButtonProps } from './Button';
+import { IconButton } from './IconButton';
 
 type CallButtonProps = Pick<ButtonProps, 'label' | 'variant' | 'fill'>;
 
@@ -29,6 +30,25 @@ export function CallEmergencyButton(props: Omit<CallButtonProps, 'label'>) {
       phoneNumber={phoneNumber}
       label={t('common.callNumber', { phoneNumber })}
       {...props}
+    />
+  );
+}
+
+export function CallIconButton({
+  name,
+  phoneNumber,
+}: {
+  name: string;
+  phoneNumber: string;
+}) {
+  const { t } = useTranslation();
+  const dialNumber = useDialer();
+  return (
+    <IconButton
+      variant="call"
+      icon="phone"
+      label={t('common.callName', { name })}
+      onPress={() => dialNumber(phoneNumber)}
     />
   );
 }

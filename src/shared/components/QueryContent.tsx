@@ -7,6 +7,7 @@ import type { LiveResult } from '../hooks/useLiveQuery';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
 import { Skeleton, type SkeletonShape } from './Skeleton';
 
 interface ResultProps<Data> {
@@ -64,6 +65,15 @@ export function QueryPlaceholder({
     );
   }
   return <Skeleton shape={skeleton} />;
+}
+
+/** For a screen whose title and layout depend on data that it does not have yet. */
+export function PlaceholderScreen(props: ResultProps<unknown>) {
+  return (
+    <Screen>
+      <QueryPlaceholder {...props} />
+    </Screen>
+  );
 }
 
 /** Renders the loading, error and offline states of `result` around its content. */

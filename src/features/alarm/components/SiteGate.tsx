@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryPlaceholder } from '../../../shared/components/QueryContent';
-import { Screen } from '../../../shared/components/Screen';
+import { PlaceholderScreen } from '../../../shared/components/QueryContent';
 import {
   ServiceInactiveScreen,
   UnavailableScreen,
@@ -23,11 +22,7 @@ export function SiteGate({ siteId, children }: SiteGateProps) {
     return children(site);
   }
   if (!result.data) {
-    return (
-      <Screen>
-        <QueryPlaceholder result={result} skeleton="ring" />
-      </Screen>
-    );
+    return <PlaceholderScreen result={result} skeleton="ring" />;
   }
   if (result.data.some(({ id }) => id === siteId)) {
     return <ServiceInactiveScreen />;

@@ -1,21 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { countrySchema } from '../../../../contracts/countries';
-import { CallEmergencyButton } from '../../../shared/components/CallButtons';
+import {
+  CallEmergencyButton,
+  CallIconButton,
+} from '../../../shared/components/CallButtons';
 import { Card, RowGroup } from '../../../shared/components/Card';
 import { FieldMessage } from '../../../shared/components/FieldMessage';
-import { IconButton } from '../../../shared/components/IconButton';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Screen } from '../../../shared/components/Screen';
 import { Section } from '../../../shared/components/Section';
 import { useCountry } from '../../../shared/hooks/useAccount';
-import { useDialer } from '../../../shared/hooks/useDialer';
 import { useServices } from '../../../shared/hooks/useEnvironment';
 import { showToast } from '../../../store/toastStore';
 
 export function SupportScreen() {
   const { t } = useTranslation();
   const { config, system } = useServices();
-  const dialNumber = useDialer();
   const ownCountry = useCountry();
   const countries = [...new Set([ownCountry, ...countrySchema.options])];
   const composeEmail = () =>
@@ -37,13 +37,9 @@ export function SupportScreen() {
               title={t(`countries.${country}`)}
               subtitle={config.operationsPhones[country]}
               trailing={
-                <IconButton
-                  variant="call"
-                  icon="phone"
-                  label={t('common.callName', {
-                    name: t(`countries.${country}`),
-                  })}
-                  onPress={() => dialNumber(config.operationsPhones[country])}
+                <CallIconButton
+                  name={t(`countries.${country}`)}
+                  phoneNumber={config.operationsPhones[country]}
                 />
               }
             />

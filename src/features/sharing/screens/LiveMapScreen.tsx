@@ -8,7 +8,7 @@ import { Column } from '../../../shared/components/Layout';
 import { MapScreen } from '../../../shared/components/map/MapScreen';
 import {
   OfflineBanner,
-  QueryPlaceholder,
+  PlaceholderScreen,
 } from '../../../shared/components/QueryContent';
 import { Screen } from '../../../shared/components/Screen';
 import { UnavailableScreen } from '../../../shared/components/UnavailableScreen';
@@ -95,11 +95,7 @@ export function LiveMapScreen({ route }: ScreenProps<'LiveMap'>) {
   const session = result.data?.find(({ id }) => id === route.params.sessionId);
   const hasEnded = useHasPassed(session?.endsAt ?? null);
   if (!result.data) {
-    return (
-      <Screen>
-        <QueryPlaceholder result={result} skeleton="mapCards" />
-      </Screen>
-    );
+    return <PlaceholderScreen result={result} skeleton="mapCards" />;
   }
   if (!session || hasEnded) {
     return (

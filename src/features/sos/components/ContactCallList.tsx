@@ -1,17 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../../shared/components/Avatar';
+import { CallIconButton } from '../../../shared/components/CallButtons';
 import { RowGroup } from '../../../shared/components/Card';
-import { IconButton } from '../../../shared/components/IconButton';
 import { ListRow } from '../../../shared/components/ListRow';
-import { useDialer } from '../../../shared/hooks/useDialer';
 import {
   getInviteeName,
   useAuthorizedContacts,
 } from '../../contacts/api/contacts';
 
 export function ContactCallList() {
-  const { t } = useTranslation();
-  const dialNumber = useDialer();
   const contacts = (useAuthorizedContacts().data ?? []).flatMap(contact =>
     contact.contactPhone
       ? {
@@ -29,14 +25,7 @@ export function ContactCallList() {
             key={id}
             leading={<Avatar name={name} />}
             title={name}
-            trailing={
-              <IconButton
-                variant="call"
-                icon="phone"
-                label={t('common.callName', { name })}
-                onPress={() => dialNumber(phoneNumber)}
-              />
-            }
+            trailing={<CallIconButton name={name} phoneNumber={phoneNumber} />}
           />
         ))}
       </RowGroup>

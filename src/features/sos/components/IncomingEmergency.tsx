@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { formatCoordinates } from '../../../../contracts/geo';
+import type { EmergencyType } from '../../../../contracts/notifications';
 import { describeNotification } from '../../../../contracts/notificationText';
 import { AppText } from '../../../shared/components/AppText';
 import { Banner } from '../../../shared/components/Banner';
@@ -28,7 +30,7 @@ import {
 import { SosBackground } from './SosBackground';
 
 interface EmergencyProps {
-  notification: Extract<AppNotification, { type: 'sos' | 'escort_expired' }>;
+  notification: Extract<AppNotification, { type: EmergencyType }>;
 }
 
 function EmergencyActions({
@@ -122,11 +124,9 @@ export function IncomingEmergency({ notification }: EmergencyProps) {
             {title}
           </AppText>
           <PositionDetails position={position} />
-          <AppText
-            selectable
-            variant="caption"
-            color="secondary"
-          >{`${position.lat.toFixed(5)}, ${position.lng.toFixed(5)}`}</AppText>
+          <AppText selectable variant="caption" color="secondary">
+            {formatCoordinates(position)}
+          </AppText>
         </Column>
       }
       footer={actions}

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { isEmergency } from '../../../../contracts/notifications';
 import { describeNotification } from '../../../../contracts/notificationText';
 import { Button } from '../../../shared/components/Button';
 import { Chip } from '../../../shared/components/Chip';
 import { EmptyState } from '../../../shared/components/EmptyState';
-import { QueryPlaceholder } from '../../../shared/components/QueryContent';
+import { PlaceholderScreen } from '../../../shared/components/QueryContent';
 import { Screen } from '../../../shared/components/Screen';
 import { UnavailableScreen } from '../../../shared/components/UnavailableScreen';
 import {
@@ -26,11 +27,7 @@ export function IncomingAlertScreen({
   const result = useNotification(route.params.notificationId);
   const notification = result.data;
   if (notification === undefined) {
-    return (
-      <Screen>
-        <QueryPlaceholder result={result} skeleton="mapCards" />
-      </Screen>
-    );
+    return <PlaceholderScreen result={result} skeleton="mapCards" />;
   }
   if (notification === null) {
     return (
@@ -41,9 +38,7 @@ export function IncomingAlertScreen({
       />
     );
   }
-  const isEmergency =
-    notification.type === 'sos' || notification.type === 'escort_expired';
-  if (isEmergency && !notification.resolvedAt) {
+  if (isEmergency(notification) && !notification.resolvedAt) {
     return <IncomingEmergency notification={notification} />;
   }
   const { title, body } = describeNotification(notification, language);
@@ -65,7 +60,7 @@ export function IncomingAlertScreen({
         />
       }
     >
-      {isEmergency ? (
+      {isEmergency(notification) ? (
         <EmptyState
           icon="shield-check"
           tone="success"

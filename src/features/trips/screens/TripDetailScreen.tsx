@@ -7,8 +7,7 @@ import { Banner } from '../../../shared/components/Banner';
 import { Card } from '../../../shared/components/Card';
 import { Column } from '../../../shared/components/Layout';
 import { MapScreen } from '../../../shared/components/map/MapScreen';
-import { QueryPlaceholder } from '../../../shared/components/QueryContent';
-import { Screen } from '../../../shared/components/Screen';
+import { PlaceholderScreen } from '../../../shared/components/QueryContent';
 import { UnavailableScreen } from '../../../shared/components/UnavailableScreen';
 import { colors } from '../../../shared/constants/theme';
 import { useIsOnline } from '../../../shared/hooks/useEnvironment';
@@ -97,11 +96,7 @@ export function TripDetailScreen({ route }: ScreenProps<'TripDetail'>) {
   const { t } = useTranslation();
   const result = useTripsOfDay(vehicleId, startAt);
   if (!result.data) {
-    return (
-      <Screen>
-        <QueryPlaceholder result={result} skeleton="mapCards" />
-      </Screen>
-    );
+    return <PlaceholderScreen result={result} skeleton="mapCards" />;
   }
   // A rebuild after late fixes can move the start, so the trip is found by time and not by ID.
   const trip = result.data.find(

@@ -2,9 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   OfflineBanner,
-  QueryPlaceholder,
+  PlaceholderScreen,
 } from '../../../shared/components/QueryContent';
-import { Screen } from '../../../shared/components/Screen';
 import {
   ServiceInactiveScreen,
   UnavailableScreen,
@@ -27,11 +26,7 @@ export function VehicleGate({ vehicleId, children }: VehicleGateProps) {
     return <ServiceInactiveScreen />;
   }
   if (result.data === undefined) {
-    return (
-      <Screen>
-        <QueryPlaceholder result={result} skeleton="mapCards" />
-      </Screen>
-    );
+    return <PlaceholderScreen result={result} skeleton="mapCards" />;
   }
   if (result.data === null) {
     return (
